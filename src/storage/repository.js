@@ -1,0 +1,42 @@
+import { createQueue } from '../domain/queue';
+import { migrate } from './migrate';
+import { createStores } from './stores';
+import { inTransaction } from './transaction';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+// One connection and one queue, so no call can land inside another call's transaction.
+function createRepository(connection) {
+  const enqueue = createQueue();
+  const memory = new Map();
+  const stores = createStores(connection, memory);
+  const queued =
+    (call) =>
+    (...args) =>
+      enqueue(() => call(...args));
+
+  return {
+    ...mapValues(stores, (store) => mapValues(store, queued)),
+
+    /** Hands `work` the same stores, past the queue. All of its writes land, or none. */
+    transaction: queued((work) =>
+      inTransaction(connection, () => work(stores)).catch((error) => {
+        memory.clear();
+        throw error;
+      }),
+    ),
+  };
+}
+
+export async function openRepository(database) {
+  const connection = await database.open();
+  try {
+    await migrate(connection);
+    await connection.execAsync('PRAGMA foreign_keys = ON');
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  return createRepository(connection);
+}
