@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Heading } from './AppText';
+import { IconDisc } from './IconDisc';
+
+export function EmptyState({ icon, title, body, children }) {
+  return (
+    <View style={styles.empty}>
+      <IconDisc icon={icon} size={80} />
+      <Heading centered>{title}</Heading>
+      <AppText color="muted" centered>
+        {body}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 12 },
+});

@@ -1,0 +1,48 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { startApp } from '../services/startup';
+import { createSignal } from './signal';
+
+const DATE_CHECK_MS = 1000;
+
+/** Holds `app`, which the services take, and `stale`, which tells open screens to read again. */
+export const AppContext = createContext(null);
+
+export const useApp = () => useContext(AppContext);
+
+export function useStartup(device) {
+  const [attempt, setAttempt] = useState(0);
+  const [result, setResult] = useState({});
+  const [stale] = useState(createSignal);
+
+  useEffect(() => {
+    startApp(device).then(
+      (app) => setResult({ data: { app, stale } }),
+      (error) => setResult({ error }),
+    );
+  }, [device, stale, attempt]);
+
+  useEffect(() => onDateChange(device.clock, stale.emit), [device, stale]);
+
+  function retry() {
+    setResult({});
+    setAttempt(attempt + 1);
+  }
+  return { ...result, retry };
+}
+
+// Polling catches midnight, travel and a corrected clock alike.
+function onDateChange(clock, notify) {
+  let today = clock.now().date;
+  function check() {
+    if (clock.now().date === today) return;
+    today = clock.now().date;
+    notify();
+  }
+  const timer = setInterval(check, DATE_CHECK_MS);
+  const resume = AppState.addEventListener('change', check);
+  return () => {
+    clearInterval(timer);
+    resume.remove();
+  };
+}

@@ -1,0 +1,61 @@
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { loadHousehold } from '../services/startup';
+import { useQuery } from './useQuery';
+
+export const SessionContext = createContext(null);
+
+export const useSession = () => useContext(SessionContext);
+
+const useWhileMounted = (effect) => useEffect(() => effect(), [effect]);
+
+export const useHousehold = () => useQuery(loadHousehold, undefined, useWhileMounted);
+
+function stageOf({ hasProfiles, isUnlocked, profileId }) {
+  if (!hasProfiles) return isUnlocked ? 'firstProfile' : 'welcome';
+  if (isUnlocked) return 'parent';
+  return profileId ? 'student' : 'picker';
+}
+
+/** Who is using the app. `stage` decides which screens exist. */
+export function useSessionState({ pinSet, hasProfiles }) {
+  const [profileId, openProfile] = useState(null);
+  const [isUnlocked, setUnlocked] = useState(false);
+  const isSystemSheetUp = useRef(false);
+
+  // Gaining the first profile or losing the last one ends the parent's visit.
+  const [hadProfiles, setHadProfiles] = useState(hasProfiles);
+  if (hadProfiles !== hasProfiles) {
+    setHadProfiles(hasProfiles);
+    setUnlocked(false);
+  }
+
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', (state) => {
+      if (state === 'background' && !isSystemSheetUp.current) setUnlocked(false);
+    });
+    return () => leaving.remove();
+  }, []);
+
+  return useMemo(
+    () => ({
+      stage: stageOf({ hasProfiles, isUnlocked, profileId }),
+      pinSet,
+      profileId,
+      openProfile,
+      // Checking a PIN takes a moment, and the app can leave the screen during it.
+      unlock: () => setUnlocked(AppState.currentState !== 'background'),
+      lock: () => setUnlocked(false),
+      // On Android a share sheet or file chooser sends the app to the background.
+      async behindSystemSheet(show) {
+        isSystemSheetUp.current = true;
+        try {
+          return await show();
+        } finally {
+          isSystemSheetUp.current = false;
+        }
+      },
+    }),
+    [hasProfiles, isUnlocked, pinSet, profileId],
+  );
+}

@@ -1,0 +1,85 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Spinner } from '../../components/Loaded';
+import { FailureNotice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { AnswerPanel } from '../../components/round/AnswerPanel';
+import { Question } from '../../components/round/Question';
+import { RoundEnd } from '../../components/round/RoundEnd';
+import { RoundHeader } from '../../components/round/RoundHeader';
+import { useMotionAllowed } from '../../hooks/useMotion';
+import { useRound } from '../../hooks/useRound';
+
+export function RoundScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const skillId = route.params?.skillId;
+  const round = useRound(skillId);
+  const { showing, outcome, failure, isSettling, isWaiting } = round;
+  const isMotionAllowed = useMotionAllowed();
+  const scroll = useRef(null);
+
+  useEffect(() => {
+    scroll.current.scrollTo({ y: 0, animated: false });
+  }, [showing]);
+
+  const revealPanel = ({ nativeEvent }) =>
+    scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: isMotionAllowed });
+
+  async function stop() {
+    const tally = await round.finish();
+    if (!navigation.isFocused()) return;
+    if (tally) navigation.replace('RoundSummary', { tally });
+    else navigation.goBack();
+  }
+
+  function footer() {
+    if (isWaiting) return <Spinner size="large" />;
+    if (failure)
+      return <FailureNotice error={failure.error} failure={failure.kind} retry={failure.retry} />;
+    return (
+      outcome && <Button label={t('round.next')} disabled={isSettling} onPress={round.advance} />
+    );
+  }
+
+  return (
+    <Page
+      scrollRef={scroll}
+      header={<RoundHeader status={round.status} onStop={stop} />}
+      footer={footer()}
+      footerColor={outcome ? (outcome.answer.correct ? 'rightTint' : 'wrongTint') : undefined}
+      contentStyle={outcome && styles.answered}
+    >
+      {showing && (
+        <Question
+          showing={showing}
+          answer={outcome?.answer}
+          opensPhase={round.opensPhase}
+          disabled={isSettling}
+          onChoose={round.choose}
+        />
+      )}
+      {outcome && (
+        <AnswerPanel
+          question={showing.question}
+          outcome={outcome}
+          onLayout={revealPanel}
+          onSeeRule={() => navigation.navigate('Lesson', { rule: showing.question.rule })}
+        />
+      )}
+      {showing === null && (
+        <RoundEnd
+          isSkillPractice={Boolean(skillId)}
+          answered={round.tally.answered}
+          onDailyRound={() => navigation.replace('Round')}
+          onFinish={stop}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  answered: { paddingBottom: 0 },
+});

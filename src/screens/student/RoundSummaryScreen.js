@@ -1,0 +1,101 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Handshake from 'lucide-react-native/icons/handshake';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Figures } from '../../components/Figures';
+import { IconLine } from '../../components/IconLine';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { BadgeGrid } from '../../components/student/BadgeGrid';
+import { Confetti } from '../../components/student/Confetti';
+import { LevelBar } from '../../components/student/LevelBar';
+import { WeekFlames } from '../../components/student/WeekFlames';
+import { accuracyPercent } from '../../domain/arithmetic';
+import { levelAt } from '../../domain/xp';
+import { useProgress } from '../../hooks/useProgress';
+import { percentText } from '../../i18n/percentText';
+
+function Highlights({ tally, totals, status }) {
+  const { t } = useTranslation();
+  const misses = tally.answered - tally.correct;
+  return (
+    <Card>
+      {status.goalMet ? (
+        <IconLine icon={Check} text={t('summary.dailyGoalMet')} />
+      ) : (
+        <IconLine icon={CalendarCheck} text={t('summary.toGo', { count: status.answersLeft })} />
+      )}
+      {totals.level > levelAt(tally.xpBefore) && (
+        <IconLine icon={Star} text={t('summary.levelUp', { level: totals.level })} />
+      )}
+      {tally.goals.length > 0 && <IconLine icon={Flag} text={t('summary.goalComplete')} />}
+      {tally.deals.map(({ id, reward }) => (
+        <IconLine key={id} icon={Handshake} text={t('summary.dealMet', { reward })} />
+      ))}
+      {misses > 0 && (
+        <IconLine icon={RotateCcw} text={t('summary.missesReturn', { count: misses })} />
+      )}
+    </Card>
+  );
+}
+
+function Results({ tally, progress }) {
+  const { t } = useTranslation();
+  const { totals, status, week, badges } = progress;
+  const newBadges = badges.filter(({ id }) => tally.badges.some(({ badgeId }) => badgeId === id));
+  const figures = [
+    { label: t('summary.answered'), value: tally.answered },
+    { label: t('summary.accuracy'), value: percentText(accuracyPercent(tally)) },
+    { label: t('summary.xpGained'), value: totals.xp - tally.xpBefore },
+  ];
+  return (
+    <>
+      <Card>
+        <Figures figures={figures} />
+        <LevelBar xp={totals.xp} showsEnds />
+      </Card>
+      <Card color="primary">
+        <Heading color="surface" centered>
+          {t('common.streak', { count: totals.streak })}
+        </Heading>
+        <WeekFlames week={week} />
+      </Card>
+      <Highlights tally={tally} totals={totals} status={status} />
+      {newBadges.length > 0 && (
+        <Heading>{t('summary.newBadges', { count: newBadges.length })}</Heading>
+      )}
+      <BadgeGrid badges={newBadges} />
+    </>
+  );
+}
+
+export function RoundSummaryScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { tally } = route.params;
+  const footer = (
+    <>
+      <Button
+        label={t('summary.keepGoing')}
+        look="outlined"
+        onPress={() => navigation.replace('Round')}
+      />
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+    </>
+  );
+  return (
+    <>
+      <Page heading={t('summary.title')} footer={footer}>
+        <Loaded query={useProgress()}>
+          {(progress) => <Results tally={tally} progress={progress} />}
+        </Loaded>
+      </Page>
+      {tally.metDailyGoal && <Confetti />}
+    </>
+  );
+}
