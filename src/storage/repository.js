@@ -11,21 +11,20 @@ function createRepository(connection) {
   const enqueue = createQueue();
   const memory = new Map();
   const stores = createStores(connection, memory);
+  function forgetAndThrow(error) {
+    memory.clear();
+    throw error;
+  }
   const queued =
     (call) =>
     (...args) =>
-      enqueue(() => call(...args));
+      enqueue(() => call(...args).catch(forgetAndThrow));
 
   return {
     ...mapValues(stores, (store) => mapValues(store, queued)),
 
     /** Hands `work` the same stores, past the queue. All of its writes land, or none. */
-    transaction: queued((work) =>
-      inTransaction(connection, () => work(stores)).catch((error) => {
-        memory.clear();
-        throw error;
-      }),
-    ),
+    transaction: queued((work) => inTransaction(connection, () => work(stores))),
   };
 }
 

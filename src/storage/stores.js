@@ -3,8 +3,9 @@ import { tableAccess } from './tableAccess';
 import { TABLES } from './tables';
 
 // Lists are read once and then kept in step with writes, so a tap costs the same after years of use.
+// A read takes its slot as it starts, so one that finishes late can't replace a newer list.
 async function remembered(memory, slot, read) {
-  if (!memory.has(slot)) memory.set(slot, await read());
+  if (!memory.has(slot)) memory.set(slot, read());
   return memory.get(slot);
 }
 
