@@ -34,7 +34,8 @@ export async function openRepository(database) {
     await migrate(connection);
     await connection.execAsync('PRAGMA foreign_keys = ON');
   } catch (error) {
-    await connection.closeAsync();
+    // The first error is the one that tells the family what to do.
+    await connection.closeAsync().catch(() => {});
     throw error;
   }
   return createRepository(connection);
