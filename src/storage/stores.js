@@ -75,8 +75,9 @@ export function createStores(connection, memory) {
         connection.getAllAsync(RECENT_RESULTS, [JSON.stringify(skillIds), profileId, perSkill]),
     },
     settings: {
+      // Only a clear 0 opens the way to a new PIN.
       isPinSet: async () =>
-        (await connection.getAllAsync('SELECT pinSet FROM AppSettings', []))[0].pinSet === 1,
+        (await connection.getAllAsync('SELECT pinSet FROM AppSettings', []))[0].pinSet !== 0,
       markPinSet: () => connection.runAsync('UPDATE AppSettings SET pinSet = 1', []),
     },
   };
