@@ -30,12 +30,14 @@ async function readRecord({ secrets, clock }) {
 const equalInConstantTime = (a, b) =>
   a.reduce((difference, byte, index) => difference | (byte ^ b[index]), a.length ^ b.length) === 0;
 
-export async function storePin({ secrets, crypto }, pin) {
-  const salt = crypto.randomBytes(16);
-  const hash = await scryptAsync(pin, salt, SCRYPT);
-  const record = { hash: bytesToHex(hash), salt: bytesToHex(salt), scrypt: SCRYPT, ...UNLOCKED };
-  await writeRecord(secrets, record);
-}
+// In line with the tries, since one that overlapped it would write the old record back.
+export const storePin = ({ secrets, crypto }, pin) =>
+  enqueue(async () => {
+    const salt = crypto.randomBytes(16);
+    const hash = await scryptAsync(pin, salt, SCRYPT);
+    const record = { hash: bytesToHex(hash), salt: bytesToHex(salt), scrypt: SCRYPT, ...UNLOCKED };
+    await writeRecord(secrets, record);
+  });
 
 /** First run. Overwrites any record that an earlier install left in the secure store. */
 export async function createPin(app, pin) {
