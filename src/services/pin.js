@@ -1,5 +1,6 @@
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import * as v from 'valibot';
 import { cappedLockEnd, lockAfterFailure, lockStatus, UNLOCKED } from '../domain/pinLock';
 import { createQueue } from '../domain/queue';
 import { Refusal } from '../domain/refusal';
@@ -8,6 +9,15 @@ const RECORD_KEY = 'parent-pin';
 
 // The most that Hermes hashes in under a second. Stored with each hash, so it can rise later.
 const SCRYPT = { N: 2 ** 12, r: 8, p: 1, dkLen: 32 };
+
+const hex = v.pipe(v.string(), v.hexadecimal());
+const RECORD = v.object({
+  hash: hex,
+  salt: hex,
+  scrypt: v.record(v.string(), v.number()),
+  failedTries: v.number(),
+  lockUntil: v.nullable(v.number()),
+});
 
 const enqueue = createQueue();
 
@@ -20,8 +30,7 @@ const guarded = (work) =>
 const writeRecord = (secrets, record) => secrets.write(RECORD_KEY, JSON.stringify(record));
 
 async function readRecord({ secrets, clock }) {
-  const stored = JSON.parse(await secrets.read(RECORD_KEY));
-  if (!stored?.hash) throw new Error('The PIN record is missing');
+  const stored = v.parse(RECORD, JSON.parse(await secrets.read(RECORD_KEY)));
   const record = { ...stored, lockUntil: cappedLockEnd(stored, clock.now().ms) };
   if (record.lockUntil !== stored.lockUntil) await writeRecord(secrets, record);
   return record;
