@@ -22,7 +22,10 @@ const HEADINGS = [
 // The library's own pattern misses a formula that spans lines.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+// Some spreadsheets also split at a bare semicolon or tab, and many choices hold a semicolon.
+const CSV_OPTIONS = { escapeFormulae: FORMULA_START, quotes: (cell) => /[;\t]/.test(cell) };
+
+const csvLines = (rows) => `${Papa.unparse(rows, CSV_OPTIONS)}\r\n`;
 
 function cellsFor(answer, profileName) {
   const question = bank.byId.get(answer.questionId);
