@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { dateOfStamp, isCalendarDate } from '../../domain/dates';
+import { dateOfStamp } from '../../domain/dates';
 import { SCHEMA_VERSION } from '../../storage/migrations';
 import { TABLES } from '../../storage/tables';
 import { createPacer, inSlices } from '../pacing';
 import { BACKUP_MARK, invalidBackup } from './format';
-import { ROW_RULES } from './rowRules';
+import { ROW_RULES, stamp } from './rowRules';
 
 const SLICE_ROWS = 1000;
 
@@ -18,7 +18,7 @@ function checkOutline(backup) {
     backup.schemaVersion === SCHEMA_VERSION,
     backup.schemaVersion > SCHEMA_VERSION ? 'newer' : 'damaged',
   );
-  insist(typeof backup.exportedAt === 'string' && isCalendarDate(dateOfStamp(backup.exportedAt)));
+  insist(v.is(stamp, backup.exportedAt));
   for (const [table, { columns }] of Object.entries(TABLES)) {
     insist(JSON.stringify(backup[table]?.columns) === JSON.stringify(columns));
     insist(Array.isArray(backup[table].rows));

@@ -2,23 +2,23 @@ import * as v from 'valibot';
 import { bank } from '../../content/bank';
 import { ACTIVE_CAP_MS } from '../../domain/activeTime';
 import { TOP_BOX } from '../../domain/cards';
-import { isCalendarDate } from '../../domain/dates';
+import { dateOfStamp, isCalendarDate } from '../../domain/dates';
 import { DEAL_STATES } from '../../domain/deals';
 import { PHASES } from '../../domain/drawing';
 import { dealFields, profileFields, wholeNumber } from '../../domain/forms';
 import { GOAL_TYPES, highestGoalTarget } from '../../domain/goals';
 
 const MOST_CHOICES = 4;
-const STAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}[+-]\d\d:\d\d$/;
+const STAMP = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}[+-][01]\d:[0-5]\d$/;
 
 const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const count = wholeNumber(0, 2 ** 31 - 1);
 const positive = v.pipe(count, v.minValue(1));
 const date = v.pipe(v.string(), v.check(isCalendarDate));
-const stamp = v.pipe(
-  v.string(),
-  v.regex(STAMP),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
+const stampText = v.pipe(v.string(), v.regex(STAMP));
+export const stamp = v.pipe(
+  stampText,
+  v.check((text) => isCalendarDate(dateOfStamp(text))),
 );
 const skillId = v.picklist(bank.skills.map((skill) => skill.id));
 
@@ -93,7 +93,7 @@ export const ROW_RULES = {
   },
   answers: {
     shape: row(
-      // The date needs no check of its own: it must be a DayLog's.
+      // The date, also the stamp's, needs no check of its own: it must be a DayLog's.
       {
         id: positive,
         profileId: id,
@@ -101,12 +101,12 @@ export const ROW_RULES = {
         skillId,
         chosenIndex: wholeNumber(0, MOST_CHOICES - 1),
         correct: v.boolean(),
-        answeredAt: stamp,
+        answeredAt: stampText,
         date: v.string(),
         msTaken: wholeNumber(0, ACTIVE_CAP_MS),
         phase: v.picklist(PHASES),
       },
-      fitsItsQuestion,
+      (answer) => answer.date === dateOfStamp(answer.answeredAt) && fitsItsQuestion(answer),
     ),
     identify: ['id'],
     refersTo: { cards: ['profileId', 'questionId'], dayLogs: ['profileId', 'date'] },
