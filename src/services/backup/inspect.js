@@ -42,7 +42,9 @@ function checkedRow(table, cells, keysByTable) {
   insist(Array.isArray(cells) && cells.length === columns.length);
   const row = {};
   columns.forEach((column, index) => (row[column] = cells[index]));
-  insist(v.is(shape, row));
+  // The forms' rules tidy text before they judge it, but a cell is stored as it stands.
+  const { success, output } = v.safeParse(shape, row);
+  insist(success && columns.every((column) => output[column] === row[column]));
 
   const keyFrom = (fields) => fields.map((field) => row[field]).join(' ');
   for (const other in refersTo) insist(keysByTable[other].has(keyFrom(refersTo[other])));
