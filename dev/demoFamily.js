@@ -71,16 +71,19 @@ async function liveEightWeeks(app, { form, accuracy, hardSkills, daysOff, goal, 
 
 /** Fills an empty database with two students and their history, made through the real services. */
 export async function seedDemoFamily(realApp) {
-  // The PIN is set last, so a seeding that was cut short starts over.
   if (await realApp.repository.settings.isPinSet()) return;
   const today = realApp.clock.now().date;
-  const app = {
-    ...realApp,
-    clock: createManualClock(today),
-    random: seededRandom(8),
-    haptics: { verdict: async () => {} },
-  };
-  await app.repository.transaction((stores) => stores.profiles.removeAll());
-  for (const student of STUDENTS) await liveEightWeeks(app, student, today);
-  await createPin(app, DEMO_PIN);
+
+  // One transaction holds it all: that is far quicker, and a reload can't leave half a family.
+  await realApp.repository.transaction(async (stores) => {
+    const app = {
+      ...realApp,
+      repository: { ...stores, transaction: (work) => work(stores) },
+      clock: createManualClock(today),
+      random: seededRandom(8),
+      haptics: { verdict: async () => {} },
+    };
+    for (const student of STUDENTS) await liveEightWeeks(app, student, today);
+    await createPin(app, DEMO_PIN);
+  });
 }

@@ -1,4 +1,4 @@
-// Draws every icon from src/assets/mark.svg.
+// Draws every icon, and the shape that the screens show, from src/assets/mark.svg.
 import fs from 'node:fs';
 import { chromium } from '@playwright/test';
 import { colors } from '../src/styles/colors';
@@ -10,7 +10,6 @@ const PICTURES = {
   'adaptive-icon': { size: 1024, share: 0.44, ink: colors.surface },
   splash: { size: 1024, share: 0.66, ink: colors.primary },
   favicon: { size: 96, share: 0.76, ink: colors.surface, ground: colors.primary, radius: '22%' },
-  mark: { size: 336, share: 1, ink: colors.primary },
 };
 
 async function drawIcons() {
@@ -29,6 +28,14 @@ async function drawIcons() {
       <div>${mark}</div>`);
     await page.screenshot({ path: `src/assets/${name}.png`, omitBackground: name !== 'icon' });
   }
+
+  const page = await browser.newPage();
+  await page.setContent(mark);
+  const shape = {
+    viewBox: await page.getAttribute('svg', 'viewBox'),
+    outline: await page.getAttribute('path', 'd'),
+  };
+  fs.writeFileSync('src/assets/mark.json', `${JSON.stringify(shape, null, 2)}\n`);
   await browser.close();
 }
 

@@ -1,6 +1,11 @@
-import { Image } from 'react-native';
-import mark from '../assets/mark.png';
+import { Path, Svg } from 'react-native-svg';
+import mark from '../assets/mark.json';
+import { colors } from '../styles/colors';
 
 export function Brand({ size }) {
-  return <Image aria-hidden source={mark} style={{ width: size, height: size }} />;
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={mark.viewBox}>
+      <Path d={mark.outline} fill={colors.primary} />
+    </Svg>
+  );
 }

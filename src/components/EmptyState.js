@@ -10,11 +10,12 @@ export function EmptyState({ icon, title, body, children }) {
       <AppText color="muted" centered>
         {body}
       </AppText>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 12 },
+  actions: { minWidth: '60%', maxWidth: '100%', gap: 8 },
 });

@@ -17,6 +17,6 @@ export function FinishedSentence({ question }) {
 }
 
 const styles = StyleSheet.create({
-  clue: { backgroundColor: colors.tint, color: colors.primary, fontFamily: fonts.bold },
+  clue: { backgroundColor: colors.tint, color: colors.primary },
   answer: { color: colors.right, fontFamily: fonts.bold },
 });

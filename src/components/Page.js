@@ -34,7 +34,7 @@ export function Page({
   centered,
   halo,
   aboveTabs,
-  scrollRef,
+  scrollProps,
   contentStyle,
   children,
 }) {
@@ -45,12 +45,16 @@ export function Page({
       behavior="padding"
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      {halo && <View style={styles.halo} />}
+      {halo && (
+        <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <View style={styles.halo} />
+        </View>
+      )}
       {(title || header) && (
         <View style={[layout.column, styles.header]}>{header ?? <BackBar title={title} />}</View>
       )}
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -67,15 +71,16 @@ export function Page({
         )}
         {children}
       </ScrollView>
-      <View style={foot}>
-        {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
+      <View style={[layout.column, foot]}>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  page: { flex: 1, backgroundColor: colors.page },
+  backdrop: { overflow: 'hidden', opacity: 0.55 },
   halo: {
     position: 'absolute',
     top: -170,

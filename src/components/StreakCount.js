@@ -11,7 +11,7 @@ export function StreakCount({ streak, compact }) {
   return (
     <View accessible role="img" aria-label={label} style={layout.tightRow}>
       <Flame size={20} color={colors.streak} fill={streak > 0 ? colors.streak : 'none'} />
-      <AppText variant="strong" color="streak">
+      <AppText variant={compact ? 'strong' : 'label'} color="streak">
         {compact ? streak : label}
       </AppText>
     </View>

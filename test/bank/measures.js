@@ -1,7 +1,5 @@
 import { finishedSentence } from '../../src/domain/sentence';
 
-export const TIERS = [1, 2, 3, 4, 5];
-
 export const wordCount = (text) => text.trim().split(/\s+/).length;
 
 export const idsWhere = (items, isFaulty) => items.filter(isFaulty).map(({ id }) => id);

@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { readSkill } from '../../scripts/bank/files';
 import { BLANK, finishedSentence, hasBlank } from '../../src/domain/sentence';
+import { TIERS } from '../../src/domain/tiers';
 import blueprint from './blueprint.json';
-import { idsWhere, signsOfTemplates, tally, TIERS, winningHabits, wordCount } from './measures';
+import { idsWhere, signsOfTemplates, tally, winningHabits, wordCount } from './measures';
 
 const textsOf = (q) =>
   [q.prompt, q.instruction, q.explanation, ...q.choices, ...q.notes].filter(Boolean);

@@ -45,6 +45,7 @@ export function AccuracyChart({ weeks }) {
       {width > 0 && (
         <BarChart
           data={bars}
+          testID="accuracy-chart"
           xKey="week"
           yKey="accuracy"
           yDomain={[0, 100]}

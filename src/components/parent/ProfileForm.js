@@ -46,7 +46,7 @@ export function ProfileForm({ profile, onSaved, isLeaving, children, ...page }) 
     </>
   );
   return (
-    <Page scrollRef={scroll} footer={footer} {...page}>
+    <Page scrollProps={{ ref: scroll }} footer={footer} {...page}>
       <TextField
         label={t('profile.name')}
         value={form.name}

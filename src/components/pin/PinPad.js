@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PIN_LENGTH } from '../../domain/pinLock';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../styles/colors';
-import { layout, PILL_RADIUS } from '../../styles/layout';
+import { PILL_RADIUS } from '../../styles/layout';
 import { AppText } from '../AppText';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
@@ -60,11 +60,11 @@ export function PinPad({ prompt, problem, busy, onSubmit }) {
         )}
       </View>
       {DIGIT_ROWS.map((row) => (
-        <View key={row} style={layout.row}>
+        <View key={row} style={styles.keys}>
           {[...row].map(keyFor)}
         </View>
       ))}
-      <View style={layout.row}>
+      <View style={styles.keys}>
         <View style={styles.key} />
         {keyFor('0')}
         <IconButton
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
   },
   filled: { backgroundColor: colors.primary },
   message: { minHeight: 26, justifyContent: 'center' },
-  key: { flex: 1, minHeight: 58, alignItems: 'center', padding: 0 },
+  keys: { flexDirection: 'row', justifyContent: 'space-between' },
+  key: { width: '31%', minHeight: 52, alignItems: 'center', padding: 0 },
 });

@@ -9,6 +9,8 @@ import { colors } from '../../styles/colors';
 import { CARD_RADIUS, GUTTER, layout } from '../../styles/layout';
 import { AppText, Heading, Hint } from '../AppText';
 import { Button } from '../Button';
+import { Card } from '../Card';
+import { FinishedSentence } from '../FinishedSentence';
 import { Tag } from '../Tag';
 import { VERDICT_ICONS } from './Choice';
 
@@ -23,7 +25,7 @@ function useRise() {
   return { transform: [{ translateY }] };
 }
 
-export function AnswerPanel({ question, outcome, onSeeRule, onLayout }) {
+export function AnswerPanel({ question, outcome, repeatsSentence, onSeeRule, onLayout }) {
   const { t } = useTranslation();
   const rise = useRise();
   const { correct, chosenIndex } = outcome.answer;
@@ -42,6 +44,13 @@ export function AnswerPanel({ question, outcome, onSeeRule, onLayout }) {
           </View>
           <Tag look="bold" text={t('common.xpGained', { xp: xpForAnswer(correct) })} />
         </View>
+        {repeatsSentence && (
+          <Card aria-hidden style={styles.sentence}>
+            <AppText>
+              <FinishedSentence question={question} />
+            </AppText>
+          </Card>
+        )}
         {note && (
           <AppText testID="note" variant="strong">
             {note}
@@ -75,5 +84,6 @@ const styles = StyleSheet.create({
   },
   right: { backgroundColor: colors.rightTint },
   wrong: { backgroundColor: colors.wrongTint },
+  sentence: { borderWidth: 0, borderRadius: 14, padding: 12 },
   rule: { paddingHorizontal: 0 },
 });

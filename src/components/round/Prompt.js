@@ -14,7 +14,7 @@ export function Prompt({ question, isAnswered }) {
   const [before, after] = question.prompt.split(BLANK);
   const spoken = spokenSentence(question, isFilled ? finishedSentence(question) : question.prompt);
   return (
-    <View style={layout.stack}>
+    <View style={[layout.stack, styles.prompt]}>
       {question.instruction && <AppText color="muted">{question.instruction}</AppText>}
       <Heading level={1} variant="prompt" testID="prompt" aria-label={spoken}>
         {isFilled ? (
@@ -32,5 +32,6 @@ export function Prompt({ question, isAnswered }) {
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingBottom: 8 },
   blank: { color: colors.primary, letterSpacing: -1 },
 });

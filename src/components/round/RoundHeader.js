@@ -9,7 +9,7 @@ import { FillBar } from '../FillBar';
 
 function DayProgress({ status }) {
   const { t } = useTranslation();
-  const { progress, dailyGoal, goalMet, answersLeft, fill } = status;
+  const { progress, dailyGoal, goalMet, answersLeft, fill, due } = status;
   return (
     <View style={styles.progress}>
       <View style={layout.spread}>
@@ -24,7 +24,9 @@ function DayProgress({ status }) {
           <Hint>{t('round.toGo', { count: answersLeft })}</Hint>
         )}
         <AppText variant="label">
-          {t('common.fraction', { current: progress, target: dailyGoal })}
+          {due > 0
+            ? t('home.phases.review', { due })
+            : t('common.fraction', { current: progress, target: dailyGoal })}
         </AppText>
       </View>
       <FillBar fill={fill} label={t('home.todayBar')} color={goalMet ? 'right' : 'primary'} />

@@ -12,6 +12,7 @@ export function GoalBar({ goal }) {
       current={current}
       target={target}
       fill={fill}
+      inPercent={type === 'skillMastery'}
       color={completedAt ? 'right' : 'primary'}
     />
   );

@@ -1,42 +1,46 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { levelProgress } from '../../domain/xp';
-import { colors } from '../../styles/colors';
-import { layout, PILL_RADIUS } from '../../styles/layout';
-import { AppText } from '../AppText';
+import { layout } from '../../styles/layout';
+import { AppText, Hint } from '../AppText';
+import { Card } from '../Card';
 import { FillBar } from '../FillBar';
 
-/** The XP bar. With `showsEnds` it sits between this level's number and the next. */
-export function LevelBar({ xp, showsEnds }) {
+/** The level and its XP bar. The `detailed` form sets the bar between this level and the next. */
+export function LevelBar({ xp, detailed, style }) {
   const { t } = useTranslation();
   const { level, nextLevelXp, fill } = levelProgress(xp);
-  const figure = t('common.xpOfNext', { xp, nextLevelXp });
+  const toGo = t('common.xpToLevel', { xp: nextLevelXp - xp, level: level + 1 });
   const end = (number) =>
-    showsEnds && (
-      <AppText aria-hidden variant="heading" color="deep">
+    detailed && (
+      <AppText aria-hidden variant="heading" color="surface">
         {number}
       </AppText>
     );
   return (
-    <View style={styles.level}>
+    <Card color="deep" style={[!detailed && styles.compact, style]}>
       <View style={layout.spread}>
-        <AppText variant="label">{t('common.level', { level })}</AppText>
-        <AppText variant="label" color="muted">
-          {figure}
+        <AppText variant="label" color="surface">
+          {t('common.level', { level })}
+        </AppText>
+        <AppText variant="label" color="gold">
+          {t('common.xp', { xp })}
         </AppText>
       </View>
       <View style={layout.row}>
         {end(level)}
-        <View style={styles.track}>
-          <FillBar fill={fill} label={figure} color="gold" track="deep" height={10} />
-        </View>
+        <FillBar fill={fill} label={toGo} color="gold" track="primary" style={layout.fill} />
         {end(level + 1)}
       </View>
-    </View>
+      {detailed && (
+        <Hint color="surface" centered>
+          {toGo}
+        </Hint>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  level: { gap: 4 },
-  track: { flex: 1, borderRadius: PILL_RADIUS, backgroundColor: colors.deep, padding: 3 },
+  compact: { borderRadius: 16, gap: 4, paddingHorizontal: 11, paddingTop: 7, paddingBottom: 10 },
 });

@@ -16,9 +16,7 @@ function StatusStrip({ profile, totals }) {
   const { openProfile } = useSession();
   return (
     <View style={layout.spread}>
-      <View style={styles.level}>
-        <LevelBar xp={totals.xp} />
-      </View>
+      <LevelBar xp={totals.xp} style={styles.level} />
       <StreakCount streak={totals.streak} compact />
       <Tappable onPress={() => openProfile(null)} style={styles.switch}>
         <Avatar profile={profile} size={36} />

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { AppText } from '../AppText';
 
+const LIT = { color: colors.gold, fill: colors.gold };
+const UNLIT = { color: colors.tint, strokeWidth: 1.25 };
+
 /** Monday to Sunday, lit where the goal was met. Drawn for a purple card. */
 export function WeekFlames({ week }) {
   const { t } = useTranslation();
@@ -19,11 +22,7 @@ export function WeekFlames({ week }) {
             aria-label={t(goalMet ? 'week.met' : 'week.notMet', { day })}
             style={[styles.day, isToday && styles.today]}
           >
-            {goalMet ? (
-              <Flame size={22} color={colors.gold} fill={colors.gold} />
-            ) : (
-              <View style={styles.unlit} />
-            )}
+            <Flame size={22} {...(goalMet ? LIT : UNLIT)} />
             <AppText variant="label" color="surface">
               {day[0]}
             </AppText>
@@ -38,12 +37,4 @@ const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: 2, borderRadius: 12, paddingVertical: 6 },
   today: { backgroundColor: colors.deep },
-  unlit: {
-    width: 12,
-    height: 12,
-    margin: 5,
-    borderRadius: 6,
-    borderWidth: 2,
-    borderColor: colors.tint,
-  },
 });

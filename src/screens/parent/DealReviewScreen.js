@@ -1,7 +1,7 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Hint } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DealCard } from '../../components/DealCard';
@@ -41,7 +41,7 @@ function DealToDecide({ deal, busy, onMove }) {
             look={MOVE_LOOKS[state]}
             busy={busy}
             onPress={() => onMove(deal, state)}
-            style={styles.move}
+            style={layout.half}
           />
         ))}
       </View>
@@ -99,7 +99,3 @@ export function DealReviewScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  move: { flexGrow: 1, minWidth: '45%' },
-});

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,7 +8,7 @@ import { AnswerPanel } from '../../components/round/AnswerPanel';
 import { Question } from '../../components/round/Question';
 import { RoundEnd } from '../../components/round/RoundEnd';
 import { RoundHeader } from '../../components/round/RoundHeader';
-import { useMotionAllowed } from '../../hooks/useMotion';
+import { usePanelReveal } from '../../hooks/usePanelReveal';
 import { useRound } from '../../hooks/useRound';
 
 export function RoundScreen({ navigation, route }) {
@@ -17,15 +16,7 @@ export function RoundScreen({ navigation, route }) {
   const skillId = route.params?.skillId;
   const round = useRound(skillId);
   const { showing, outcome, failure, isSettling, isWaiting } = round;
-  const isMotionAllowed = useMotionAllowed();
-  const scroll = useRef(null);
-
-  useEffect(() => {
-    scroll.current.scrollTo({ y: 0, animated: false });
-  }, [showing]);
-
-  const revealPanel = ({ nativeEvent }) =>
-    scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: isMotionAllowed });
+  const { scrollProps, onPanelLayout, isSentenceHidden } = usePanelReveal(showing);
 
   async function stop() {
     const tally = await round.finish();
@@ -45,7 +36,7 @@ export function RoundScreen({ navigation, route }) {
 
   return (
     <Page
-      scrollRef={scroll}
+      scrollProps={scrollProps}
       header={<RoundHeader status={round.status} onStop={stop} />}
       footer={footer()}
       footerColor={outcome ? (outcome.answer.correct ? 'rightTint' : 'wrongTint') : undefined}
@@ -64,7 +55,8 @@ export function RoundScreen({ navigation, route }) {
         <AnswerPanel
           question={showing.question}
           outcome={outcome}
-          onLayout={revealPanel}
+          repeatsSentence={isSentenceHidden}
+          onLayout={onPanelLayout}
           onSeeRule={() => navigation.navigate('Lesson', { rule: showing.question.rule })}
         />
       )}

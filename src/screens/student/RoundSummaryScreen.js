@@ -5,6 +5,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Heading } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,6 +21,7 @@ import { accuracyPercent } from '../../domain/arithmetic';
 import { levelAt } from '../../domain/xp';
 import { useProgress } from '../../hooks/useProgress';
 import { percentText } from '../../i18n/percentText';
+import { layout } from '../../styles/layout';
 
 function Highlights({ tally, totals, status }) {
   const { t } = useTranslation();
@@ -58,19 +60,21 @@ function Results({ tally, progress }) {
     <>
       <Card>
         <Figures figures={figures} />
-        <LevelBar xp={totals.xp} showsEnds />
       </Card>
+      <Highlights tally={tally} totals={totals} status={status} />
+      {newBadges.length > 0 && (
+        <>
+          <Heading>{t('summary.newBadges', { count: newBadges.length })}</Heading>
+          <BadgeGrid badges={newBadges} />
+        </>
+      )}
+      <LevelBar xp={totals.xp} detailed />
       <Card color="primary">
         <Heading color="surface" centered>
           {t('common.streak', { count: totals.streak })}
         </Heading>
         <WeekFlames week={week} />
       </Card>
-      <Highlights tally={tally} totals={totals} status={status} />
-      {newBadges.length > 0 && (
-        <Heading>{t('summary.newBadges', { count: newBadges.length })}</Heading>
-      )}
-      <BadgeGrid badges={newBadges} />
     </>
   );
 }
@@ -79,14 +83,15 @@ export function RoundSummaryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { tally } = route.params;
   const footer = (
-    <>
+    <View style={layout.wrap}>
       <Button
         label={t('summary.keepGoing')}
         look="outlined"
         onPress={() => navigation.replace('Round')}
+        style={layout.half}
       />
-      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-    </>
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} style={layout.half} />
+    </View>
   );
   return (
     <>
