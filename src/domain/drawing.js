@@ -20,10 +20,11 @@ const shakiestRested = (cards, today) =>
     by(boxOf, (card) => card.dueDate),
   )?.questionId;
 
+// Ordered by instant: a stamp's local time goes back with travel and at the end of daylight saving.
 const stalestReplay = (cards, today) =>
   firstBy(
     cards.filter((card) => !wasMissedToday(card, today)),
-    by((card) => card.lastAnsweredAt),
+    by((card) => Date.parse(card.lastAnsweredAt)),
   )?.questionId;
 
 function firstSighting({ profile, cards }, { bank, today, random }) {
