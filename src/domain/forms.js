@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { AVATAR_COLORS } from './avatars';
 import { DAILY_GOAL } from './dailyGoal';
 import { DEAL_CONDITIONS, HIGHEST_DEAL_TARGET, isMetByApproving } from './deals';
-import { highestGoalTarget, isGoalReached } from './goals';
+import { GOAL_TYPES, highestGoalTarget, isGoalReached } from './goals';
 import { Refusal } from './refusal';
 import { GRADES, NUDGES } from './tiers';
 
@@ -65,8 +65,14 @@ export function checkDeal(form, totals) {
 }
 
 export function checkGoal({ type, target, skillId }, totals) {
+  const hasSkill = type === 'skillMastery';
+  const values = { type, target, skillId: hasSkill ? skillId : null };
+  const skill = hasSkill ? v.picklist(Object.keys(totals.ringBySkill)) : v.null();
+  const kind = check({ type: v.picklist(GOAL_TYPES), skillId: skill }, values, {});
+  // A target can be judged only once it is known what it measures.
+  if (!isSound(kind)) return { values, problems: kind.problems };
+
   const highest = highestGoalTarget(type);
-  const values = { type, target, skillId: type === 'skillMastery' ? skillId : null };
   const { problems } = check({ target: wholeNumber(1, highest) }, values, { target: highest });
   if (isGoalReached(values, totals)) problems.target ??= new Refusal('goalReached');
   return { values, problems };
