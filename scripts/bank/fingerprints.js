@@ -7,8 +7,9 @@ const digest = (...parts) =>
 export const sheetCode = ({ instruction, prompt, choices }) =>
   digest(instruction, prompt, [...choices].sort());
 
-/** Names what a stored answer depends on: the choices, their order and the key. */
-export const meaningCode = ({ choices, correctIndex }) => digest(choices, correctIndex);
+/** Names what a stored answer depends on: the skill, the choices, their order and the key. */
+export const meaningCode = ({ skill, choices, correctIndex }) =>
+  digest(skill, choices, correctIndex);
 
 /** The choices by letter, in an order that is repeatable and says nothing about the key. */
 export function letteredChoices({ prompt, choices }) {

@@ -16,7 +16,7 @@ const MARK_NAMES = {
   '”': 'closeQuote',
 };
 const MARKS = Object.keys(MARK_NAMES).join('');
-const TOKEN = new RegExp(`[${MARKS}]|[^${MARKS}\\s]+`, 'g');
+const TOKEN = new RegExp(`[${MARKS}]|[^${MARKS}\\s-]+`, 'g');
 const MARK_IN_PROMPT = /[,;:](?!\d)|[—()“”]/g;
 
 const PUNCTUATION_SKILLS = ['commas', 'run-ons'];
