@@ -4,8 +4,12 @@ const PAGE_ROWS = 1000;
 export function tableAccess(connection, { name, columns, flags = [] }) {
   const listOf = (write) => columns.map(write).join(', ');
   const insert = `INSERT INTO ${name} (${columns.join(', ')})`;
+  // Setting a profile's id, even to itself, makes SQLite scan every row that refers to it.
+  const updates = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
   const upsert = `${insert} VALUES (${listOf(() => '?')})
-    ON CONFLICT DO UPDATE SET ${listOf((column) => `${column} = excluded.${column}`)}`;
+    ON CONFLICT DO UPDATE SET ${updates.join(', ')}`;
   // One JSON value crosses the bridge far faster than a thousand rows of parameters.
   const bulkInsert = `${insert} SELECT ${listOf((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
 
