@@ -7,7 +7,7 @@ export const GUTTER = 16;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   column: { width: '100%', maxWidth: 600, alignSelf: 'center', paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -5,6 +5,7 @@ import { percentText } from '../../i18n/percentText';
 import { colors } from '../../styles/colors';
 import { AppText } from '../AppText';
 
+// The still ring: the animated default export passes props that a browser logs as errors.
 export function MasteryRing({ percent }) {
   const { t } = useTranslation();
   return (

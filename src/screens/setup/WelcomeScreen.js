@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }) {
     <Page halo centered footer={footer}>
       <View style={styles.brand}>
         <Brand size={112} />
-        <Heading level={1} variant="hero" color="deep" centered>
+        <Heading level={1} variant="hero" color="deep" centered maxFontSizeMultiplier={1.25}>
           {t('common.appName')}
         </Heading>
         <AppText variant="choice" centered>
