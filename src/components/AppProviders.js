@@ -1,4 +1,4 @@
-import { AppContext, useStartup } from '../hooks/useApp';
+import { AppContext } from '../hooks/useApp';
 import { MotionContext, useMotionSetting } from '../hooks/useMotion';
 import { SessionContext, useHousehold, useSessionState } from '../hooks/useSession';
 import { Pending } from './Loaded';
@@ -23,8 +23,7 @@ function HouseholdGate({ children }) {
   return <SessionProvider household={household.data}>{children}</SessionProvider>;
 }
 
-export function AppProviders({ device, children }) {
-  const startup = useStartup(device);
+export function AppProviders({ startup, children }) {
   const isMotionAllowed = useMotionSetting();
   if (!startup.data) return <Opening query={startup} />;
   return (

@@ -22,10 +22,15 @@ export function Dialog({
     <Modal
       transparent
       statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={() => busy || onCancel()}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={[layout.column, styles.middle]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={[layout.column, styles.middle]}
+      >
         <Card style={styles.dialog}>
           <Heading>{title}</Heading>
           {children}

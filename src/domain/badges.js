@@ -9,13 +9,13 @@ export const BADGES = [
   { id: 'answers-500', measure: 'answers', target: 500 },
   { id: 'streak-30', measure: 'bestStreak', target: 30 },
   { id: 'skill-25', measure: 'bestRing', target: 25 },
-  { id: 'answers-2000', measure: 'answers', target: 2000 },
   { id: 'misses-200', measure: 'missesReviewed', target: 200 },
   { id: 'skill-50', measure: 'bestRing', target: 50 },
   { id: 'streak-100', measure: 'bestStreak', target: 100 },
-  { id: 'answers-5000', measure: 'answers', target: 5000 },
+  { id: 'answers-4000', measure: 'answers', target: 4000 },
   { id: 'every-skill-50', measure: 'lowestRing', target: 50 },
   { id: 'skill-90', measure: 'bestRing', target: 90 },
+  { id: 'answers-7500', measure: 'answers', target: 7500 },
 ];
 
 export const newlyEarnedBadges = (totals, awards) =>

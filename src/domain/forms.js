@@ -7,7 +7,7 @@ import { GOAL_TYPES, highestGoalTarget, isGoalReached } from './goals';
 import { Refusal } from './refusal';
 import { GRADES, NUDGES } from './tiers';
 
-export const LONGEST_NAME = 20;
+const LONGEST_NAME = 20;
 export const LONGEST_REWARD = 60;
 
 /** Digits, with or without thousands commas. Anything else is NaN, which no form accepts. */
@@ -20,8 +20,8 @@ export const wholeNumber = (lowest, highest) =>
 const lineOfText = (longest) =>
   v.pipe(
     v.string(),
-    // Pasted text can bring line breaks and other control characters.
-    v.transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim()),
+    // Pasted text can bring line breaks, control characters and halves of emoji.
+    v.transform((text) => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim()),
     v.nonEmpty(),
     v.check((text) => text.length <= 2 * longest && [...text].length <= longest),
   );

@@ -1,8 +1,8 @@
 import { activeMs, startWatch, switchWatch } from '../domain/activeTime';
 import { addToTally, emptyTally } from '../domain/tally';
 import { beginRound, drawShowing, loadDayStatus, recordAnswer } from '../services/round';
+import { DOUBLE_TAP_MS } from './doubleTap';
 import { createSignal } from './signal';
-import { DOUBLE_TAP_MS } from './useAction';
 
 const NOTICEABLE_WAIT_MS = 250;
 
@@ -11,6 +11,7 @@ export function createRoundFlow(app, options) {
   const changed = createSignal();
   const askedIds = [];
   let state = {};
+  let isInForeground = true;
   let round, watch, runningStep, settleTimer;
 
   function publish(changes) {
@@ -41,7 +42,8 @@ export function createRoundFlow(app, options) {
   async function draw() {
     round ??= await beginRound(app, options);
     const { showing, status } = await drawShowing(app, round, askedIds);
-    watch = startWatch(app.clock.now().ms);
+    const { ms } = app.clock.now();
+    watch = switchWatch(startWatch(ms), isInForeground, ms);
     return {
       showing,
       status,
@@ -68,21 +70,25 @@ export function createRoundFlow(app, options) {
       if (!state.outcome) attempt('save', () => save({ chosenIndex, msTaken }));
     },
 
-    /** The tally, once any answer that is still saving has landed. */
+    /** The tally, once any answer that is still saving has landed. Null if that save fails. */
     async finish() {
+      const knownFailure = state.failure;
       await runningStep;
-      return state.tally;
+      return state.failure && state.failure !== knownFailure ? null : state.tally;
     },
 
-    setInForeground(isInForeground) {
+    setInForeground(isIn) {
+      isInForeground = isIn;
       watch &&= switchWatch(watch, isInForeground, app.clock.now().ms);
     },
 
-    // The question on screen stays. If this fails, the next step brings a fresh status anyway.
-    followDate: () =>
-      loadDayStatus(app, options.profileId).then(
+    async followDate() {
+      if (state.showing === null) return attempt('load', draw);
+      // The question on screen stays. If this fails, the next step brings a fresh status anyway.
+      return loadDayStatus(app, options.profileId).then(
         (status) => publish({ status }),
         () => {},
-      ),
+      );
+    },
   };
 }

@@ -1,8 +1,6 @@
 import { useRef, useState } from 'react';
+import { DOUBLE_TAP_MS } from './doubleTap';
 import { useApp } from './useApp';
-
-// A second tap within this time is taken as part of the first.
-export const DOUBLE_TAP_MS = 300;
 
 /** Runs `work(app, ...args)` once at a time, and keeps its result or its failure for the screen. */
 export function useAction(work, onDone) {

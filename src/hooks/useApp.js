@@ -24,11 +24,7 @@ export function useStartup(device) {
 
   useEffect(() => onDateChange(device.clock, stale.emit), [device, stale]);
 
-  function retry() {
-    setResult({});
-    setAttempt(attempt + 1);
-  }
-  return { ...result, retry };
+  return { ...result, retry: () => setAttempt(attempt + 1) };
 }
 
 // Polling catches midnight, travel and a corrected clock alike.

@@ -22,7 +22,11 @@ export function usePanelReveal(showing) {
   function onPanelLayout({ nativeEvent: { layout } }) {
     const overflow = layout.y + layout.height - viewportHeight.current;
     if (overflow > SENTENCE_LOST_AFTER) setHiddenShowing(showing);
-    if (overflow > 0) scroll.current?.scrollTo({ y: Math.min(overflow, layout.y), animated });
+    if (overflow <= 0) return;
+    // Android would cut a scroll in this same frame short, at the old height.
+    requestAnimationFrame(() =>
+      scroll.current?.scrollTo({ y: Math.min(overflow, layout.y), animated }),
+    );
   }
 
   return {

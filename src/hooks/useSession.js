@@ -1,7 +1,11 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { loadHousehold } from '../services/startup';
+import { useApp } from './useApp';
 import { useQuery } from './useQuery';
+
+// After this long, whoever closes a share sheet or file chooser may not be the parent.
+const ABANDONED_SHEET_MS = 5 * 60_000;
 
 export const SessionContext = createContext(null);
 
@@ -19,6 +23,7 @@ function stageOf({ hasProfiles, isUnlocked, profileId }) {
 
 /** Who is using the app. `stage` decides which screens exist. */
 export function useSessionState({ pinSet, hasProfiles }) {
+  const { clock } = useApp().app;
   const [profileId, openProfile] = useState(null);
   const [isUnlocked, setUnlocked] = useState(false);
   const isSystemSheetUp = useRef(false);
@@ -43,19 +48,20 @@ export function useSessionState({ pinSet, hasProfiles }) {
       pinSet,
       profileId,
       openProfile,
-      // Checking a PIN takes a moment, and the app can leave the screen during it.
-      unlock: () => setUnlocked(AppState.currentState !== 'background'),
+      unlock: () => setUnlocked(true),
       lock: () => setUnlocked(false),
       // On Android a share sheet or file chooser sends the app to the background.
       async behindSystemSheet(show) {
+        const openedAt = clock.now().ms;
         isSystemSheetUp.current = true;
         try {
           return await show();
         } finally {
           isSystemSheetUp.current = false;
+          if (clock.now().ms - openedAt > ABANDONED_SHEET_MS) setUnlocked(false);
         }
       },
     }),
-    [hasProfiles, isUnlocked, pinSet, profileId],
+    [clock, hasProfiles, isUnlocked, pinSet, profileId],
   );
 }

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMotionAllowed } from '../hooks/useMotion';
 import { useSession } from '../hooks/useSession';
 import { colors } from '../styles/colors';
-import { routeLayout } from './routeLayout';
+import { stackLayout } from './routeLayout';
 import { SCREENS_BY_STAGE } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -16,7 +16,7 @@ export function AppNavigator() {
   const animation = useMotionAllowed() ? 'default' : 'none';
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={routeLayout} screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenLayout={stackLayout} screenOptions={{ headerShown: false, animation }}>
         {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, load]) => (
           <Stack.Screen key={name} name={name} navigationKey={stage} getComponent={load} />
         ))}

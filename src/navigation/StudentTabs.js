@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabPill } from '../components/student/TabPill';
-import { routeLayout } from './routeLayout';
+import { tabLayout } from './routeLayout';
 import { STUDENT_TABS } from './routes';
 
 const Tabs = createBottomTabNavigator();
@@ -8,7 +8,7 @@ const Tabs = createBottomTabNavigator();
 export function StudentTabs() {
   return (
     <Tabs.Navigator
-      screenLayout={routeLayout}
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabPill {...props} />}
     >

@@ -22,5 +22,6 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   half: { flexGrow: 1, minWidth: '45%' },
   stack: { gap: 8 },
+  untouchable: { pointerEvents: 'none' },
   pressed: { opacity: 0.7 },
 });

@@ -131,10 +131,7 @@ test('parent mode locks in the background, even mid-edit, but not behind its own
 }) => {
   await ui.firstRunAsParent();
   await ui.tap('Backup & Export');
-  const [chooser] = await Promise.all([
-    ui.page.waitForEvent('filechooser'),
-    ui.tap('Restore backup'),
-  ]);
+  const chooser = await ui.openChooser('Restore backup');
   await ui.setInBackground(true);
   await ui.setInBackground(false);
   await chooser.setFiles({ name: 'empty', mimeType: 'text/plain', buffer: Buffer.alloc(0) });
@@ -147,4 +144,31 @@ test('parent mode locks in the background, even mid-edit, but not behind its own
   await expect(ui.part('profile')).toContainText('Ana');
   await expect(parentScreens(ui)).toHaveCount(0);
   await expect(ui.page.getByTestId('route-ProfileEditor')).toHaveCount(0);
+});
+
+test('a file chooser left open for long locks parent mode when it closes', async ({ ui }) => {
+  await ui.firstRunAsParent();
+  await ui.tap('Backup & Export');
+  const chooser = await ui.openChooser('Restore backup');
+  await ui.page.clock.setFixedTime(NOON + 6 * 60_000);
+  await chooser.element().dispatchEvent('cancel');
+  await expect(ui.part('profile')).toBeVisible();
+});
+
+test('leaving the app while a PIN is being hashed unlocks nothing', async ({ ui }) => {
+  async function enterPinAndLeave() {
+    await ui.setFaults({ leaveOnSecretWrite: true });
+    await ui.enterPin();
+    await expect(ui.text('Enter your PIN')).toBeVisible();
+    await expect(ui.button('2')).toBeEnabled();
+    await ui.setFaults({});
+  }
+  await ui.launch();
+  await ui.tap('Get started');
+  await ui.enterPin();
+  await enterPinAndLeave();
+  await enterPinAndLeave();
+
+  await ui.enterPin();
+  await expect(ui.heading('Create profile')).toBeVisible();
 });

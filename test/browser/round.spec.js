@@ -84,6 +84,7 @@ test('check 5: practice goes on past the goal, and the streak rises once', async
 });
 
 test('"See the rule" opens the lesson and keeps the student’s place', async ({ ui }) => {
+  await ui.page.clock.install();
   await ui.firstRun();
   await ui.startRound();
   const question = await ui.answer(false);
@@ -91,7 +92,10 @@ test('"See the rule" opens the lesson and keeps the student’s place', async ({
   const { title, text, right, wrong } = lessons.find(({ id }) => id === question.rule);
   for (const part of [title, text, right, wrong]) await expect(ui.text(part)).toBeVisible();
 
-  await ui.tap('Back to the question');
+  // Next lies under this button, so a double tap must not fall through to it.
+  await ui.page.clock.pauseAt(Date.now() + 600_000);
+  await ui.button('Back to the question').dblclick({ delay: 80 });
+  await ui.page.clock.resume();
   await expect(ui.part('explanation')).toHaveText(question.explanation);
   await expect(ui.part('choice')).toHaveText(question.shown);
 });

@@ -2,8 +2,6 @@ import { createRoundFlow } from '../../src/hooks/roundFlow';
 import { cardsOf, day, DUE_TODAY, idsInSkill, range } from '../rules/samples';
 import { choiceFor, startStudent } from './testStudent';
 
-// The flow uses nothing of React Native, but the hooks beside it import it.
-jest.mock('react-native', () => ({}));
 jest.useFakeTimers();
 
 const DUE_IDS = idsInSkill('commas').slice(0, 2);
@@ -181,4 +179,36 @@ test('Midnight: the bar and the queue move to the new day under an open round', 
   await choose();
   await next();
   expect(state()).toMatchObject({ showing: { question: missed }, opensPhase: true });
+});
+
+test('a question drawn in the background counts no time until the app returns', async () => {
+  await choose();
+  flow.setInForeground(false);
+  await next();
+  ana.app.clock.advance(90_000);
+  flow.setInForeground(true);
+  ana.app.clock.advance(2000);
+  await choose();
+  expect(ana.stored('Answer')[1].msTaken).toBe(2000);
+});
+
+test('a round that ran out goes on when the date changes', async () => {
+  for (let missed = 0; missed < DUE_IDS.length; missed += 1) {
+    await choose(false);
+    await next();
+  }
+  await openRound('commas');
+  expect(state().showing).toBeNull();
+
+  ana.app.clock.set(day(1));
+  await flow.followDate();
+  await wait();
+  expect(DUE_IDS).toContain(state().showing.question.id);
+});
+
+test('Stop doesn’t hide a save that fails under it, and works once the failure is shown', async () => {
+  failOnce('COMMIT');
+  flow.choose(0);
+  expect(await flow.finish()).toBeNull();
+  expect(await flow.finish()).toMatchObject({ answered: 0 });
 });

@@ -21,7 +21,7 @@ describe('a profile', () => {
   testFields(checkProfile, PROFILE, {
     name: {
       good: ['A', 'Zoë', '姚明', 'A/B', '=1+1', 'x'.repeat(20), '𠮷'.repeat(20)],
-      bad: ['', '   ', '\n\t', 'x'.repeat(21), '𠮷'.repeat(21), null, 7],
+      bad: ['', '   ', '\n\t', '\ud83d', 'x'.repeat(21), '𠮷'.repeat(21), null, 7],
     },
     grade: { good: [6, 7, 8, 9, 10, 11, 12], bad: [5, 13, 6.5, '6', undefined] },
     dailyGoal: { good: [5, 10, 35, 50], bad: [0, 7, 55, -5, '10', NaN] },

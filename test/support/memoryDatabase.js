@@ -43,7 +43,6 @@ export async function createMemoryDatabase(fileBytes) {
         ]),
       ),
 
-    /** The file's bytes. sql.js reopens the connection for this, so start a new app afterward. */
     toBytes: () => sqlite.export(),
   };
   return database;

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AVATAR_COLORS } from '../../domain/avatars';
 import { DAILY_GOAL, UNCOUNTED_REVIEWS } from '../../domain/dailyGoal';
 import { avatarColors, colors } from '../../styles/colors';
@@ -38,6 +38,13 @@ export function AvatarColorField({ value, onChange }) {
 export function DailyGoalField({ value, onChange }) {
   const { t } = useTranslation();
   const { lowest, highest, step } = DAILY_GOAL;
+  const textFor = (count) => t('profile.dailyGoalValue', { count });
+
+  function change(goal) {
+    onChange(goal);
+    AccessibilityInfo.announceForAccessibility(textFor(goal));
+  }
+
   return (
     <Field
       label={t('profile.dailyGoal')}
@@ -48,17 +55,17 @@ export function DailyGoalField({ value, onChange }) {
           label={t('profile.lowerGoal')}
           icon={Minus}
           disabled={value <= lowest}
-          onPress={() => onChange(value - step)}
+          onPress={() => change(value - step)}
           style={styles.step}
         />
         <AppText aria-live="polite" variant="choice" centered style={layout.fill}>
-          {t('profile.dailyGoalValue', { count: value })}
+          {textFor(value)}
         </AppText>
         <IconButton
           label={t('profile.raiseGoal')}
           icon={Plus}
           disabled={value >= highest}
-          onPress={() => onChange(value + step)}
+          onPress={() => change(value + step)}
           style={styles.step}
         />
       </View>

@@ -17,7 +17,7 @@ const DIGIT_ROWS = ['123', '456', '789'];
 export function PinPad({ prompt, problem, busy, onSubmit }) {
   const { t } = useTranslation();
   const [digits, setDigits] = useState('');
-  useAnnouncement([problem, prompt]);
+  useAnnouncement(busy ? [] : [problem, prompt]);
 
   function press(digit) {
     const pin = digits + digit;

@@ -3,13 +3,16 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Handshake from 'lucide-react-native/icons/handshake';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { layout, PILL_RADIUS } from '../../styles/layout';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 
 const ICONS = { Home: House, Skills: ChartPie, Badges: Award, Deals: Handshake };
+
+// VoiceOver has no trait for a tab, and wouldn't present one as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // The pill takes its own room below the screen, so it never covers content.
 export function TabPill({ state, navigation, insets }) {
@@ -24,7 +27,7 @@ export function TabPill({ state, navigation, insets }) {
           return (
             <Tappable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isOpen}
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, isOpen && styles.open]}

@@ -20,7 +20,7 @@ export function RoundScreen({ navigation, route }) {
 
   async function stop() {
     const tally = await round.finish();
-    if (!navigation.isFocused()) return;
+    if (tally === null || !navigation.isFocused()) return;
     if (tally) navigation.replace('RoundSummary', { tally });
     else navigation.goBack();
   }

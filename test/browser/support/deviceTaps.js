@@ -5,6 +5,11 @@
 export function tapDevice() {
   const faults = () => JSON.parse(sessionStorage.faults ?? '{}');
   window.buzzes = [];
+  window.setHidden = (isHidden) => {
+    const value = isHidden ? 'hidden' : 'visible';
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  };
 
   function tapConnection(connection) {
     window.connection = connection;
@@ -36,7 +41,10 @@ export function tapDevice() {
     database: { open: unless('failOpen', async () => tapConnection(await device.database.open())) },
     secrets: {
       read: unless('failSecrets', device.secrets.read),
-      write: unless('failSecrets', device.secrets.write),
+      write: unless('failSecrets', (key, value) => {
+        if (faults().leaveOnSecretWrite) [true, false].forEach(window.setHidden);
+        return device.secrets.write(key, value);
+      }),
     },
     haptics: { verdict: async (correct) => window.buzzes.push(correct) },
   });

@@ -54,10 +54,12 @@ export function createDriver(page, appUrl) {
       await ui.enterParentMode();
     },
 
-    async chooseFile(buttonName, file) {
+    async openChooser(buttonName) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), ui.tap(buttonName)]);
-      await chooser.setFiles(file);
+      return chooser;
     },
+
+    chooseFile: async (buttonName, file) => (await ui.openChooser(buttonName)).setFiles(file),
 
     /** From a fresh install to the Profile Picker of a family with history. */
     async firstRunFrom(backupFile, date) {
@@ -135,14 +137,7 @@ export function createDriver(page, appUrl) {
     setFaults: (faults) =>
       page.evaluate((json) => (sessionStorage.faults = json), JSON.stringify(faults)),
 
-    setInBackground: (isHidden) =>
-      page.evaluate(
-        (value) => {
-          Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-          document.dispatchEvent(new Event('visibilitychange'));
-        },
-        isHidden ? 'hidden' : 'visible',
-      ),
+    setInBackground: (isHidden) => page.evaluate((value) => window.setHidden(value), isHidden),
   };
   return ui;
 }
