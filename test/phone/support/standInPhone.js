@@ -34,8 +34,13 @@ export async function launchOnStandInPhone(bundleFile) {
   const calls = [];
   const problems = [];
   const record = (name, ...args) => void calls.push({ name, args });
+  // Not an arrow function, since libraries also extend native classes.
+  const recordedAs = (name) =>
+    function (...args) {
+      record(name, ...args);
+    };
   const recorder = (name, known = {}) =>
-    withFallback(known, (method) => record.bind(null, `${name}.${String(method)}`));
+    withFallback(known, (method) => recordedAs(`${name}.${String(method)}`));
   const screen = createStandInScreen();
 
   const modules = {
