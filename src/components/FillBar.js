@@ -28,15 +28,20 @@ export function FillBar({ fill, label, color = 'primary', track = 'outline', hei
 }
 
 /** A bar under its name and its count. */
-export function TargetBar({ label, current, target, fill = current / target, color, inPercent }) {
+export function TargetBar({
+  label,
+  current,
+  target,
+  fill = current / target,
+  color,
+  figure = 'common.fraction',
+}) {
   const { t } = useTranslation();
   return (
     <View style={layout.stack}>
       <View style={layout.spread}>
         <AppText>{label}</AppText>
-        <AppText variant="strong">
-          {t(inPercent ? 'common.percentOf' : 'common.fraction', { current, target })}
-        </AppText>
+        <AppText variant="strong">{t(figure, { current, target })}</AppText>
       </View>
       <FillBar fill={fill} label={label} color={color} />
     </View>

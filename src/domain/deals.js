@@ -22,6 +22,8 @@ export const isOpen = (deal) => movesFor(deal).length > 0;
 
 export const isActive = ({ state }) => state === 'approved' || state === 'met';
 
+export const awaitsParent = ({ state }) => state === 'proposed' || state === 'met';
+
 export const hasRoomForDeal = (deals) => deals.filter(isOpen).length < MOST_OPEN_DEALS;
 
 export function dealProgress({ state, conditionType, baseline, target }, totals) {

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useMotionAllowed } from './useMotion';
 
-// About the height of the skill's name and the sentence's first two lines.
-const SENTENCE_LOST_AFTER = 100;
+// Where the sentence starts, below the skill's name.
+const SENTENCE_LOST_AFTER = 44;
 
 /** Scrolls each showing to its top and its answer panel into view, and tells when that hides the sentence. */
 export function usePanelReveal(showing) {

@@ -9,4 +9,4 @@ export const useProposeDeal = (onProposed) => useAction(proposeDeal, onProposed)
 
 export const useOpenDeals = () => useQuery(loadOpenDeals);
 
-export const useMoveDeal = () => useAction(moveDeal);
+export const useMoveDeal = (onMoved) => useAction(moveDeal, onMoved);

@@ -1,3 +1,4 @@
+import { awaitsParent } from '../domain/deals';
 import { streaksOf } from '../domain/streaks';
 
 /** Every profile, with its streak as of today rather than as of its last answer. */
@@ -8,6 +9,7 @@ export async function loadRoster({ repository, clock }) {
     profiles.map(async (profile) => ({
       ...profile,
       ...streaksOf(await repository.dayLogs.list(profile.id), today),
+      dealsForParent: (await repository.deals.list(profile.id)).filter(awaitsParent).length,
     })),
   );
 }

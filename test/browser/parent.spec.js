@@ -78,7 +78,7 @@ test('check 10: a restore brings back a deleted profile and leaves the PIN alone
   await ui.launch(SUNDAY);
   await expect(ui.part('profile')).toContainText(['Ana', 'Theo']);
   expect(await storedRows(ui)).toEqual(before);
-  await ui.tap('Parent');
+  await ui.tap(/^Parent/);
   await ui.enterPin('1357');
   await expect(ui.heading('Parent mode')).toBeVisible();
 });

@@ -7,7 +7,7 @@ const parentScreens = (ui) => ui.page.getByTestId('route-ParentHome');
 
 async function openPinEntry(ui) {
   await ui.launch(null);
-  await ui.tap('Parent');
+  await ui.tap(/^Parent/);
 }
 
 async function guessWrong(ui, times) {
@@ -66,7 +66,7 @@ test('Back button: no parent screen from PIN Entry, a lockout, or after Exit', a
   await ui.page.goBack();
   await expectOnlyThePicker();
 
-  await ui.tap('Parent');
+  await ui.tap(/^Parent/);
   await guessWrong(ui, 5);
   await ui.tap('Back');
   await expectOnlyThePicker();

@@ -51,6 +51,11 @@ export function AnswerPanel({ question, outcome, repeatsSentence, onSeeRule, onL
             </AppText>
           </Card>
         )}
+        {repeatsSentence && !correct && (
+          <AppText color="wrong">
+            {t('round.youChose', { choice: question.choices[chosenIndex] })}
+          </AppText>
+        )}
         {note && (
           <AppText testID="note" variant="strong">
             {note}

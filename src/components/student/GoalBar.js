@@ -12,7 +12,7 @@ export function GoalBar({ goal }) {
       current={current}
       target={target}
       fill={fill}
-      inPercent={type === 'skillMastery'}
+      figure={`goal.figures.${type}`}
       color={completedAt ? 'right' : 'primary'}
     />
   );

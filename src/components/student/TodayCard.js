@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UNCOUNTED_REVIEWS } from '../../domain/dailyGoal';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { AppText, Heading, Hint } from '../AppText';
@@ -37,6 +38,14 @@ export function TodayCard({ status, week, onStart }) {
           <Hint color="surface">{t('home.reviewsDone', { count: reviewsDone })}</Hint>
         )}
       </View>
+      {!goalMet && due > 0 && unseen > 0 && (
+        <Hint color="surface">
+          {t(due + reviewsDone > UNCOUNTED_REVIEWS ? 'home.reviewsCount' : 'home.reviewsFirst', {
+            dailyGoal,
+            uncounted: UNCOUNTED_REVIEWS,
+          })}
+        </Hint>
+      )}
       {unseen === 0 && <Hint color="surface">{t('home.allSeen')}</Hint>}
       <WeekFlames week={week} />
       <Button

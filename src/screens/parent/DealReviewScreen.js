@@ -1,58 +1,33 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Hint } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { DealCard } from '../../components/DealCard';
 import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
-import { Avatar } from '../../components/IconDisc';
 import { Loaded } from '../../components/Loaded';
-import { FailureNotice, Notice } from '../../components/Notice';
+import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { byState, movesFor } from '../../domain/deals';
+import { DealToDecide } from '../../components/parent/DealToDecide';
+import { byState } from '../../domain/deals';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMoveDeal, useOpenDeals } from '../../hooks/useRewards';
-import { layout } from '../../styles/layout';
 
-const MOVE_LOOKS = {
-  approved: 'filled',
-  rewarded: 'filled',
-  declined: 'outlined',
-  cancelled: 'plainDanger',
-};
-
-function DealToDecide({ deal, busy, onMove }) {
+function DealsUnderReview({ openDeals }) {
   const { t } = useTranslation();
-  const owner = (
-    <View style={layout.row}>
-      <Avatar profile={deal.profile} size={36} />
-      <AppText>{deal.profile.name}</AppText>
-    </View>
-  );
-  return (
-    <DealCard deal={deal} header={owner}>
-      {deal.metByApproving && <Hint color="streak">{t('review.metByApproving')}</Hint>}
-      <View style={layout.wrap}>
-        {movesFor(deal).map((state) => (
-          <Button
-            key={state}
-            label={t(`review.moves.${state}`)}
-            look={MOVE_LOOKS[state]}
-            busy={busy}
-            onPress={() => onMove(deal, state)}
-            style={layout.half}
-          />
-        ))}
-      </View>
-    </DealCard>
-  );
-}
-
-export function DealReviewScreen() {
-  const { t } = useTranslation();
-  const moving = useMoveDeal();
+  // A decided deal keeps its place, so the next one never slides under the parent's finger.
+  const [listed, setListed] = useState(() => [...openDeals].sort(byState));
   const [toCancel, setToCancel] = useState(null);
+  const moving = useMoveDeal((moved) =>
+    setListed(
+      listed.map((deal) =>
+        deal.id === moved.id ? { ...deal, ...moved, metByApproving: false } : deal,
+      ),
+    ),
+  );
+  useAnnouncement([
+    moving.result?.reward,
+    moving.result && t(`deals.states.${moving.result.state}`),
+  ]);
+
   const move = (deal, state) =>
     state === 'cancelled' ? setToCancel(deal) : moving.run(deal, state);
 
@@ -61,31 +36,25 @@ export function DealReviewScreen() {
     setToCancel(null);
   }
 
-  const { result: moved, error, retry } = moving;
-  const footer = moved ? (
-    <Notice tone="success" text={t(`review.moved.${moved.state}`, { reward: moved.reward })} />
-  ) : (
-    error && <FailureNotice error={error} retry={retry} />
-  );
+  if (listed.length === 0) {
+    return (
+      <EmptyState icon={Handshake} title={t('review.emptyTitle')} body={t('review.emptyBody')} />
+    );
+  }
   return (
-    <Page title={t('review.title')} footer={footer}>
-      <Loaded query={useOpenDeals()}>
-        {(deals) =>
-          deals.length === 0 ? (
-            <EmptyState
-              icon={Handshake}
-              title={t('review.emptyTitle')}
-              body={t('review.emptyBody')}
-            />
-          ) : (
-            [...deals]
-              .sort(byState)
-              .map((deal) => (
-                <DealToDecide key={deal.id} deal={deal} busy={moving.busy} onMove={move} />
-              ))
-          )
-        }
-      </Loaded>
+    <>
+      {listed.map((deal) => (
+        <DealToDecide
+          key={deal.id}
+          deal={openDeals.find(({ id }) => id === deal.id) ?? deal}
+          busy={moving.busy}
+          onMove={move}
+        >
+          {moving.args?.[0].id === deal.id && (
+            <FailureNotice error={moving.error} retry={moving.retry} />
+          )}
+        </DealToDecide>
+      ))}
       {toCancel && (
         <Dialog
           title={t('review.cancelTitle')}
@@ -96,6 +65,15 @@ export function DealReviewScreen() {
           onCancel={() => setToCancel(null)}
         />
       )}
+    </>
+  );
+}
+
+export function DealReviewScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('review.title')}>
+      <Loaded query={useOpenDeals()}>{(deals) => <DealsUnderReview openDeals={deals} />}</Loaded>
     </Page>
   );
 }

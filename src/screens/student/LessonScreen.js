@@ -50,7 +50,7 @@ export function LessonScreen({ navigation, route }) {
         </AppText>
         <Heading variant="title">{lesson.title}</Heading>
       </View>
-      <AppText variant="choice">{lesson.text}</AppText>
+      <AppText>{lesson.text}</AppText>
       <Example lesson={lesson} verdict="right" />
       <Example lesson={lesson} verdict="wrong" />
       {lesson.standard && <Hint>{t('lesson.standard', { code: lesson.standard })}</Hint>}

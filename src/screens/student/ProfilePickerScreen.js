@@ -9,6 +9,7 @@ import { Avatar } from '../../components/IconDisc';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { StreakCount } from '../../components/StreakCount';
+import { sumOf } from '../../domain/arithmetic';
 import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
 import { useTileStyle } from '../../hooks/useTileStyle';
@@ -29,9 +30,12 @@ function ProfileTile({ profile }) {
 
 export function ProfilePickerScreen({ navigation }) {
   const { t } = useTranslation();
+  const roster = useRoster();
+  const waiting = sumOf(roster.data ?? [], 'dealsForParent');
   const footer = (
     <Button
       label={t('picker.parent')}
+      detail={waiting > 0 && t('picker.dealsWaiting', { count: waiting })}
       icon={Lock}
       look="outlined"
       onPress={() => navigation.navigate('PinEntry')}
@@ -45,7 +49,7 @@ export function ProfilePickerScreen({ navigation }) {
           {t('picker.title')}
         </Heading>
       </View>
-      <Loaded query={useRoster()}>
+      <Loaded query={roster}>
         {(profiles) => (
           <View style={layout.wrap}>
             {profiles.map((profile) => (

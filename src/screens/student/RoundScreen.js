@@ -1,18 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Spinner } from '../../components/Loaded';
-import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { AnswerPanel } from '../../components/round/AnswerPanel';
 import { Question } from '../../components/round/Question';
 import { RoundEnd } from '../../components/round/RoundEnd';
+import { RoundFooter } from '../../components/round/RoundFooter';
 import { RoundHeader } from '../../components/round/RoundHeader';
 import { usePanelReveal } from '../../hooks/usePanelReveal';
 import { useRound } from '../../hooks/useRound';
 
 export function RoundScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const skillId = route.params?.skillId;
   const round = useRound(skillId);
   const { showing, outcome, failure, isSettling, isWaiting } = round;
@@ -25,20 +21,11 @@ export function RoundScreen({ navigation, route }) {
     else navigation.goBack();
   }
 
-  function footer() {
-    if (isWaiting) return <Spinner size="large" />;
-    if (failure)
-      return <FailureNotice error={failure.error} failure={failure.kind} retry={failure.retry} />;
-    return (
-      outcome && <Button label={t('round.next')} disabled={isSettling} onPress={round.advance} />
-    );
-  }
-
   return (
     <Page
       scrollProps={scrollProps}
       header={<RoundHeader status={round.status} onStop={stop} />}
-      footer={footer()}
+      footer={(outcome || failure || isWaiting) && <RoundFooter round={round} onFinish={stop} />}
       footerColor={outcome ? (outcome.answer.correct ? 'rightTint' : 'wrongTint') : undefined}
       contentStyle={outcome && styles.answered}
     >

@@ -78,7 +78,7 @@ export function createDriver(page, appUrl) {
     },
 
     async enterParentMode() {
-      await ui.tap('Parent');
+      await ui.tap(/^Parent/);
       await ui.enterPin();
       await ui.heading('Parent mode').waitFor();
     },

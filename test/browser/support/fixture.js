@@ -9,6 +9,7 @@ export { expect };
 // Every browser test runs under this. Any use of the network, or any console error, fails the test.
 export const test = base.extend({
   appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture’s needs from this pattern.
     async ({}, provide) => {
       const server = await serveWebBuild();
       await provide(server.url);
