@@ -1,7 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const configFor = require('../plugins/metro/configFor');
 
-const config = getDefaultConfig(__dirname);
+const config = configFor(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
 // expo-sqlite's browser build is WebAssembly.
 config.resolver.assetExts.push('wasm');

@@ -1,11 +1,15 @@
 import { Text } from 'react-native';
-import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
+import { inks } from '../styles/paint';
 import { type } from '../styles/type';
 
 export function AppText({ variant = 'body', color = 'ink', centered, style, ...props }) {
-  const look = { color: colors[color], textAlign: centered ? 'center' : undefined };
-  return <Text style={[type[variant], layout.shrink, look, style]} {...props} />;
+  return (
+    <Text
+      style={[type[variant], layout.shrink, inks[color], centered && layout.centeredText, style]}
+      {...props}
+    />
+  );
 }
 
 export function Heading({ level = 2, ...props }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../styles/colors';
+import { fills } from '../styles/paint';
 import { AppText } from './AppText';
 
 const LOOKS = {
@@ -11,7 +11,7 @@ const LOOKS = {
 export function Tag({ text, look = 'quiet' }) {
   const { fill, color } = LOOKS[look];
   return (
-    <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
+    <View style={[styles.tag, fills[fill]]}>
       <AppText variant="label" color={color}>
         {text}
       </AppText>

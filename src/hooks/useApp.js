@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { startApp } from '../services/startup';
+import { loadHousehold, startApp } from '../services/startup';
 import { createSignal } from './signal';
 
 const DATE_CHECK_MS = 1000;
 
-/** Holds `app`, which the services take, and `stale`, which tells open screens to read again. */
+// `app` is what services take, `household` is as found at launch, and `stale` asks screens to reread.
 export const AppContext = createContext(null);
 
 export const useApp = () => useContext(AppContext);
@@ -16,10 +16,12 @@ export function useStartup(device) {
   const [stale] = useState(createSignal);
 
   useEffect(() => {
-    startApp(device).then(
-      (app) => setResult({ data: { app, stale } }),
-      (error) => setResult({ error }),
-    );
+    startApp(device)
+      .then(async (app) => ({ app, stale, household: await loadHousehold(app) }))
+      .then(
+        (data) => setResult({ data }),
+        (error) => setResult({ error }),
+      );
   }, [device, stale, attempt]);
 
   useEffect(() => onDateChange(device.clock, stale.emit), [device, stale]);

@@ -13,7 +13,7 @@ export function useQuery(load, argument, useWhileInView = useFocusEffect) {
       function read() {
         const reading = load(app, argument).then(
           (data) => reading === latest && setResult({ data }),
-          (error) => reading === latest && setResult({ error }),
+          (error) => reading === latest && setResult(({ data }) => ({ data, error })),
         );
         latest = reading;
       }

@@ -13,8 +13,6 @@ export const useSession = () => useContext(SessionContext);
 
 const useWhileMounted = (effect) => useEffect(() => effect(), [effect]);
 
-export const useHousehold = () => useQuery(loadHousehold, undefined, useWhileMounted);
-
 function stageOf({ hasProfiles, isUnlocked, profileId }) {
   if (!hasProfiles) return isUnlocked ? 'firstProfile' : 'welcome';
   if (isUnlocked) return 'parent';
@@ -22,8 +20,13 @@ function stageOf({ hasProfiles, isUnlocked, profileId }) {
 }
 
 /** Who is using the app. `stage` decides which screens exist. */
-export function useSessionState({ pinSet, hasProfiles }) {
-  const { clock } = useApp().app;
+export function useSessionState() {
+  const {
+    app: { clock },
+    household,
+  } = useApp();
+  const { pinSet, hasProfiles } =
+    useQuery(loadHousehold, undefined, useWhileMounted).data ?? household;
   const [profileId, openProfile] = useState(null);
   const [isUnlocked, setUnlocked] = useState(false);
   const isSystemSheetUp = useRef(false);

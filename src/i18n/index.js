@@ -1,10 +1,9 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import en from './locales/en.json';
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,

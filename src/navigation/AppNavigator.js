@@ -10,17 +10,23 @@ const Stack = createNativeStackNavigator();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
+export function NavigationFrame({ children }) {
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {children}
+    </NavigationContainer>
+  );
+}
+
 // Only the present stage's screens exist, so no back gesture can reach a parent screen once locked.
 export function AppNavigator() {
   const { stage } = useSession();
   const animation = useMotionAllowed() ? 'default' : 'none';
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={stackLayout} screenOptions={{ headerShown: false, animation }}>
-        {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, load]) => (
-          <Stack.Screen key={name} name={name} navigationKey={stage} getComponent={load} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <Stack.Navigator screenLayout={stackLayout} screenOptions={{ headerShown: false, animation }}>
+      {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, load]) => (
+        <Stack.Screen key={name} name={name} navigationKey={stage} getComponent={load} />
+      ))}
+    </Stack.Navigator>
   );
 }

@@ -20,6 +20,7 @@ export const layout = StyleSheet.create({
     columnGap: 12,
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  centeredText: { textAlign: 'center' },
   half: { flexGrow: 1, minWidth: '45%' },
   stack: { gap: 8 },
   untouchable: { pointerEvents: 'none' },

@@ -1,6 +1,6 @@
 import vm from 'node:vm';
 import * as fc from 'fast-check';
-import asciiModuleFor from '../../plugins/asciiModuleFor';
+import asciiModuleFor from '../../plugins/metro/asciiModuleFor';
 import { bank } from '../../src/content/bank';
 
 function expectAsciiAndUnchanged(value) {

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { AppText, Hint } from '../AppText';
 import { Button } from '../Button';
 import { FillBar } from '../FillBar';
+import { IconLabel } from '../IconLabel';
 
 function DayProgress({ status }) {
   const { t } = useTranslation();
@@ -14,12 +14,7 @@ function DayProgress({ status }) {
     <View style={styles.progress}>
       <View style={layout.spread}>
         {goalMet ? (
-          <View style={layout.tightRow}>
-            <CircleCheck size={16} color={colors.right} />
-            <AppText variant="label" color="right">
-              {t('common.goalMet')}
-            </AppText>
-          </View>
+          <IconLabel icon={CircleCheck} text={t('common.goalMet')} color="right" variant="label" />
         ) : (
           <Hint>{t('round.toGo', { count: answersLeft })}</Hint>
         )}

@@ -2,12 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UNCOUNTED_REVIEWS } from '../../domain/dailyGoal';
-import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { AppText, Heading, Hint } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FillBar } from '../FillBar';
+import { IconLabel } from '../IconLabel';
 import { WeekFlames } from './WeekFlames';
 
 export function TodayCard({ status, week, onStart }) {
@@ -25,12 +25,7 @@ export function TodayCard({ status, week, onStart }) {
       <FillBar fill={fill} label={t('home.todayBar')} color="gold" track="deep" height={16} />
       <View style={layout.spread}>
         {goalMet ? (
-          <View style={layout.tightRow}>
-            <CircleCheck size={20} color={colors.gold} />
-            <AppText variant="strong" color="surface">
-              {t('common.goalMet')}
-            </AppText>
-          </View>
+          <IconLabel icon={CircleCheck} text={t('common.goalMet')} color="gold" />
         ) : (
           <AppText color="surface">{t('home.toGo', { count: answersLeft })}</AppText>
         )}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Heading, Hint } from '../../components/AppText';
 import { Brand } from '../../components/Brand';
 import { Button } from '../../components/Button';
-import { IconLine } from '../../components/IconLine';
+import { Highlight } from '../../components/Highlight';
 import { Page } from '../../components/Page';
 import { useSession } from '../../hooks/useSession';
 
@@ -33,9 +33,9 @@ export function WelcomeScreen({ navigation }) {
           {t('welcome.tagline')}
         </AppText>
       </View>
-      <IconLine icon={CalendarCheck} text={t('welcome.round')} />
-      <IconLine icon={RotateCcw} text={t('welcome.explained')} />
-      <IconLine icon={ShieldCheck} text={t('welcome.promise')} />
+      <Highlight icon={CalendarCheck} text={t('welcome.round')} />
+      <Highlight icon={RotateCcw} text={t('welcome.explained')} />
+      <Highlight icon={ShieldCheck} text={t('welcome.promise')} />
     </Page>
   );
 }

@@ -3,17 +3,16 @@ import { View } from 'react-native';
 import { AppText, Heading, Hint } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconLabel } from '../../components/IconLabel';
 import { Page } from '../../components/Page';
 import { VERDICT_ICONS } from '../../components/round/Choice';
 import { skillName } from '../../content/bank';
 import lessons from '../../content/lessons.json';
 import { spokenChoice } from '../../i18n/spoken';
-import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 
 function Example({ lesson, verdict }) {
   const { t } = useTranslation();
-  const Icon = VERDICT_ICONS[verdict];
   const spoken = spokenChoice(
     { skill: lesson.skill, choices: [lesson.right, lesson.wrong] },
     lesson[verdict],
@@ -25,12 +24,7 @@ function Example({ lesson, verdict }) {
       aria-label={t(`lesson.spoken.${verdict}`, { spoken })}
       color={`${verdict}Tint`}
     >
-      <View style={layout.tightRow}>
-        <Icon size={20} color={colors[verdict]} />
-        <AppText variant="strong" color={verdict}>
-          {t(`lesson.${verdict}`)}
-        </AppText>
-      </View>
+      <IconLabel icon={VERDICT_ICONS[verdict]} text={t(`lesson.${verdict}`)} color={verdict} />
       <AppText variant="choice">{lesson[verdict]}</AppText>
     </Card>
   );

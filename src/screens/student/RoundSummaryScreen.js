@@ -10,7 +10,7 @@ import { Heading } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Figures } from '../../components/Figures';
-import { IconLine } from '../../components/IconLine';
+import { Highlight } from '../../components/Highlight';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { BadgeGrid } from '../../components/student/BadgeGrid';
@@ -29,19 +29,19 @@ function Highlights({ tally, totals, status }) {
   return (
     <Card>
       {status.goalMet ? (
-        <IconLine icon={Check} text={t('summary.dailyGoalMet')} />
+        <Highlight icon={Check} text={t('summary.dailyGoalMet')} />
       ) : (
-        <IconLine icon={CalendarCheck} text={t('summary.toGo', { count: status.answersLeft })} />
+        <Highlight icon={CalendarCheck} text={t('summary.toGo', { count: status.answersLeft })} />
       )}
       {totals.level > levelAt(tally.xpBefore) && (
-        <IconLine icon={Star} text={t('summary.levelUp', { level: totals.level })} />
+        <Highlight icon={Star} text={t('summary.levelUp', { level: totals.level })} />
       )}
-      {tally.goals.length > 0 && <IconLine icon={Flag} text={t('summary.goalComplete')} />}
+      {tally.goals.length > 0 && <Highlight icon={Flag} text={t('summary.goalComplete')} />}
       {tally.deals.map(({ id, reward }) => (
-        <IconLine key={id} icon={Handshake} text={t('summary.dealMet', { reward })} />
+        <Highlight key={id} icon={Handshake} text={t('summary.dealMet', { reward })} />
       ))}
       {misses > 0 && (
-        <IconLine icon={RotateCcw} text={t('summary.missesReturn', { count: misses })} />
+        <Highlight icon={RotateCcw} text={t('summary.missesReturn', { count: misses })} />
       )}
     </Card>
   );

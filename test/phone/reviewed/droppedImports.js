@@ -1,7 +1,6 @@
 // Expo's tree shaking can drop an import that names nothing, such as `import './setUp'`.
 // These modules may lose one, for the reason given.
 export const MAY_LOSE_A_BARE_IMPORT = {
-  'App.js': 'metro.config.js runs src/i18n before the app.',
   'expo/src/winter/runtime.native.ts': 'It loses an import of types.',
   'expo-modules-core/src/index.ts': 'It loses types, and a polyfill that is empty on phones.',
   'react-native/Libraries/ReactNative/renderApplication.js': 'The navigator loads BackHandler too.',

@@ -3,6 +3,7 @@
 export const NATIVE_LIBRARIES = [
   // Asked for in package.json
   'expo',
+  'expo-asset',
   'expo-crypto',
   'expo-document-picker',
   'expo-file-system',
@@ -13,6 +14,7 @@ export const NATIVE_LIBRARIES = [
   'expo-splash-screen',
   'expo-sqlite',
   'expo-status-bar',
+  'expo-system-ui',
   'react-native',
   'react-native-gesture-handler',
   'react-native-safe-area-context',
@@ -22,7 +24,6 @@ export const NATIVE_LIBRARIES = [
   // Parts of expo
   '@expo/dom-webview',
   '@expo/log-box',
-  'expo-asset',
   'expo-constants',
   'expo-keep-awake',
   'expo-modules-core',

@@ -3,7 +3,7 @@ import { layout } from '../styles/layout';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 
-export function IconLine({ icon, text }) {
+export function Highlight({ icon, text }) {
   return (
     <View style={layout.row}>
       <IconDisc icon={icon} size={40} color="gold" fill="deep" />
