@@ -60,6 +60,6 @@ export function BadgeGrid({ badges }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 4, paddingHorizontal: 10 },
+  tile: { gap: 4 },
   standing: { marginTop: 'auto' },
 });

@@ -33,15 +33,6 @@ export function TodayCard({ status, week, onStart }) {
           <Hint color="surface">{t('home.reviewsDone', { count: reviewsDone })}</Hint>
         )}
       </View>
-      {!goalMet && due > 0 && unseen > 0 && (
-        <Hint color="surface">
-          {t(due + reviewsDone > UNCOUNTED_REVIEWS ? 'home.reviewsCount' : 'home.reviewsFirst', {
-            dailyGoal,
-            uncounted: UNCOUNTED_REVIEWS,
-          })}
-        </Hint>
-      )}
-      {unseen === 0 && <Hint color="surface">{t('home.allSeen')}</Hint>}
       <WeekFlames week={week} />
       <Button
         label={t('home.start')}
@@ -49,6 +40,19 @@ export function TodayCard({ status, week, onStart }) {
         look="onPurple"
         onPress={onStart}
       />
+      {!goalMet && due > 0 && unseen > 0 && (
+        <Hint color="surface" centered>
+          {t(due + reviewsDone > UNCOUNTED_REVIEWS ? 'home.reviewsCount' : 'home.reviewsFirst', {
+            dailyGoal,
+            uncounted: UNCOUNTED_REVIEWS,
+          })}
+        </Hint>
+      )}
+      {unseen === 0 && (
+        <Hint color="surface" centered>
+          {t('home.allSeen')}
+        </Hint>
+      )}
     </Card>
   );
 }

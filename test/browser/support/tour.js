@@ -84,6 +84,7 @@ async function supervise(ui, at) {
 async function practice(ui, at) {
   await at('picker', ui.text('Theo'));
   await ui.openProfile('Ana');
+  await at('home-due', ui.heading('Today'));
   await ui.startRound();
   await at('question', ui.part('prompt'));
   await ui.answer(false);
