@@ -1,6 +1,4 @@
-import { dayNumber, momentAt } from '../src/domain/dates';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS, dayNumber, momentAt } from '../src/domain/dates';
 
 /** The running time of day, moved so that today is `date`. */
 export function clockStartingOn(date, clock) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../styles/colors';
 import { layout, PILL_RADIUS } from '../styles/layout';
+import { edges, fills } from '../styles/paint';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -24,11 +25,10 @@ export function Button({
   ...props
 }) {
   const { fill, edge, text } = LOOKS[look];
-  const paint = { backgroundColor: colors[fill], borderColor: colors[edge] };
   return (
     <Tappable
       disabled={disabled || busy}
-      style={[styles.button, paint, busy && layout.pressed, style]}
+      style={[styles.button, fills[fill], edges[edge], busy && layout.pressed, style]}
       {...props}
     >
       <View style={styles.label}>

@@ -1,15 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../styles/colors';
 import { CARD_RADIUS } from '../styles/layout';
+import { edges, fills } from '../styles/paint';
 import { Tappable } from './Tappable';
 
 export function Card({ color = 'surface', style, ...props }) {
   const Box = props.onPress ? Tappable : View;
-  const paint = {
-    backgroundColor: colors[color],
-    borderColor: color === 'surface' ? colors.outline : colors[color],
-  };
-  return <Box style={[styles.card, paint, style]} {...props} />;
+  const edge = color === 'surface' ? 'outline' : color;
+  return <Box style={[styles.card, fills[color], edges[edge], style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,9 +8,9 @@ export function Spinner(props) {
   return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} {...props} />;
 }
 
-export function Pending({ query, failure = 'load' }) {
+export function Pending({ query }) {
   if (!query.error) return <Spinner size="large" style={styles.waiting} />;
-  return <FailureNotice error={query.error} retry={query.retry} failure={failure} />;
+  return <FailureNotice error={query.error} retry={query.retry} failure="load" />;
 }
 
 /** Shows a query's wait or failure, then hands its data to `children`. */

@@ -1,5 +1,5 @@
 // A date is a local calendar day, 'YYYY-MM-DD'. Arithmetic runs in UTC, where no day is short or long.
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
 
 export const dayNumber = (date) => Date.parse(date) / DAY_MS;

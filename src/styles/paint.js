@@ -11,3 +11,4 @@ const forEachColor = (property) =>
 // Made once, since a style object built during a render is processed again at every render.
 export const inks = forEachColor('color');
 export const fills = forEachColor('backgroundColor');
+export const edges = forEachColor('borderColor');
